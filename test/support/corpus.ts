@@ -1,0 +1,27 @@
+import { readFileSync } from 'node:fs';
+import { findNameDate } from '@/dates/name/findNameDate';
+import { createSearchText } from '@/dates/name/searchText';
+import { splitFileName } from '@/files/fileName';
+
+/** Returns the first two columns of every row below the header. */
+export function readLabelledRows(path: string) {
+  const lines = readFileSync(path, 'utf8').split(/\r?\n/).slice(1);
+  return lines.filter(Boolean).map((line) => {
+    const [name, expected] = line.split('\t');
+    return { name, expected };
+  });
+}
+
+export function formatIsoTime(wallClock?: number | null) {
+  if (wallClock === undefined || wallClock === null) return 'none';
+  return new Date(wallClock * 1000).toISOString().slice(0, 19);
+}
+
+/** The date in `name` as the corpus labels it: a time, a day, an instant or "none". */
+export function getNameDateLabel(name: string) {
+  const nameDate = findNameDate(createSearchText(splitFileName(name).baseName));
+  if (!nameDate) return 'none';
+  const time = formatIsoTime(nameDate.wallClock);
+  if (nameDate.precision === 'day') return time.slice(0, 10);
+  return nameDate.timeBase === 'local' ? time : `${time}Z`;
+}
