@@ -1,0 +1,21 @@
+import { splitFileName } from '@/files/fileName';
+import type { FileEntry } from '@/files/types';
+import type { MediaFile } from '@/rename/types';
+
+/** A leading dot marks hidden files, which include photos in the trash. */
+const MEDIA_NAME = /^[^.][^]*\.(?:jpe?g|png|gif|mp4|mov|avi|3gp)$/i;
+const EXIF_EXTENSIONS = new Set(['jpg', 'jpeg', 'png']);
+
+export function isMediaName(name: string): boolean {
+  return MEDIA_NAME.test(name);
+}
+
+export function canContainExif(file: MediaFile): boolean {
+  return EXIF_EXTENSIONS.has(file.extension);
+}
+
+export function createMediaFile(entry: FileEntry): MediaFile {
+  const extension = splitFileName(entry.name).extension.toLowerCase();
+  const isPhoto = extension === 'gif' || EXIF_EXTENSIONS.has(extension);
+  return { ...entry, extension, kind: isPhoto ? 'photo' : 'video' };
+}
