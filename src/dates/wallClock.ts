@@ -72,3 +72,8 @@ export function getDeviceUtcOffset(unixSeconds: number): number {
   const minutesBehindUtc = new Date(unixSeconds * 1000).getTimezoneOffset();
   return 0 - minutesBehindUtc * UNIT_SECONDS.minute;
 }
+
+/** Formats as `2017-01-13 14:58:33`. */
+export function formatWallClock(wallClock: WallClock): string {
+  return new Date(wallClock * 1000).toISOString().slice(0, 19).replace('T', ' ');
+}

@@ -37,7 +37,8 @@ export type LocationAccess = 'granted' | 'requestable' | 'unavailable';
 
 export interface ImageSource {
   uri: string;
-  releaseSource(): void;
+  /** Present when the URI holds a resource. */
+  releaseSource?(): void;
 }
 
 /**
@@ -116,9 +117,16 @@ export interface FileStore {
   openImageSource(file: FileEntry): Promise<ImageSource>;
 }
 
+export interface FileServices {
+  fileStore: FileStore;
+  directoryPicker: DirectoryPicker;
+}
+
 export type DirectoryRole = 'source' | 'target';
 
 export interface DirectoryPicker {
+  /** True in a browser without the File System Access API. */
+  isUnsupported?: boolean;
   /** Resolves to null on cancel. Rejects with `access_denied` on denial. */
   pickDirectory(role: DirectoryRole): Promise<Directory | null>;
 }

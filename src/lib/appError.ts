@@ -8,6 +8,7 @@ export type ErrorCode =
   | 'access_denied'
   | 'access_expired'
   | 'directory_too_large'
+  | 'directory_loading'
   | 'rename_unsupported'
   | 'move_unsupported'
   | 'storage_full'
@@ -20,6 +21,11 @@ export type ErrorCode =
   | 'delete_failed'
   | 'location_access_required'
   | 'io_failed'
+  // Undo and recovery
+  | 'original_name_taken'
+  | 'different_file'
+  | 'later_batch_pending'
+  | 'both_names_taken'
   // Database
   | 'history_write_failed'
   | 'preset_name_taken'
@@ -35,6 +41,20 @@ export class AppError extends Error {
     super(message, options);
     this.name = 'AppError';
     this.code = code;
+  }
+}
+
+export class InsufficientSpaceError extends AppError {
+  readonly requiredBytes: number;
+  readonly freeBytes: number;
+
+  constructor(requiredBytes: number, freeBytes: number) {
+    super(
+      'storage_full',
+      `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`,
+    );
+    this.requiredBytes = requiredBytes;
+    this.freeBytes = freeBytes;
   }
 }
 

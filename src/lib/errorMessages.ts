@@ -1,4 +1,9 @@
-import { getErrorCode, type ErrorCode } from './appError';
+import {
+  getErrorCode,
+  InsufficientSpaceError,
+  type ErrorCode,
+} from './appError';
+import { formatBytes } from './format';
 
 export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   browser_unsupported:
@@ -11,6 +16,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   access_expired: 'Folder access expired, choose it again.',
   directory_too_large:
     'This folder has more than 200,000 items. Split it into smaller folders first.',
+  directory_loading: 'This folder is still loading. Try again in a moment.',
   rename_unsupported:
     'This folder does not allow renaming. You can make renamed copies instead.',
   move_unsupported: 'Files cannot be moved between these two folders.',
@@ -24,6 +30,14 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   location_access_required:
     'Moving this file could erase where it was taken, so it was left in place.',
   io_failed: 'The file could not be read or written.',
+  original_name_taken:
+    'Another file now has the old name. Move or rename that file, then undo again.',
+  different_file:
+    'The file with this name was edited or replaced, so it was left alone.',
+  later_batch_pending:
+    'A later batch changed this name. Undo that batch first.',
+  both_names_taken:
+    'Other files took both its old and its new name. The file is safe: look for it in both folders, where its name may start with “daymark-”.',
   history_write_failed: 'Could not save history',
   preset_name_taken: 'A preset with this name already exists.',
   aborted: 'Stopped before it finished.',
@@ -31,5 +45,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
 };
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof InsufficientSpaceError) {
+    return `Not enough space: ${formatBytes(error.requiredBytes)} needed, ${formatBytes(error.freeBytes)} free.`;
+  }
   return ERROR_MESSAGES[getErrorCode(error)];
 }

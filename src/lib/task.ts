@@ -47,3 +47,29 @@ export async function processConcurrently<Item>(
   await Promise.all(Array.from({ length: concurrency }, runWorker));
   if (errors.length > 0) throw errors[0];
 }
+
+export type RunExclusively = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createMutex(): RunExclusively {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}
+
+const TIME_SLICE_MS = 30;
+
+/** Returns a function that yields to the event loop once per time slice. */
+export function createTimeSlicer(): () => Promise<void> {
+  let sliceStartedAt = Date.now();
+  return async () => {
+    if (Date.now() - sliceStartedAt < TIME_SLICE_MS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceStartedAt = Date.now();
+  };
+}

@@ -1,5 +1,5 @@
 import { assertEntryCount } from '@/files/entryLimit';
-import type { FileEntry, FileStore, LocationAccess } from '@/files/types';
+import type { FileEntry, FileStore } from '@/files/types';
 import { AppError } from '@/lib/appError';
 import { throwIfAborted } from '@/lib/task';
 import type {
@@ -24,10 +24,7 @@ function assertNameAvailable(directory: MemoryDirectory, name: string) {
   }
 }
 
-export function createMemoryFileStore(
-  fileSystem: MemoryFileSystem,
-  { concurrency = 4, locationAccess = 'granted' as LocationAccess } = {},
-): FileStore {
+export function createMemoryFileStore(fileSystem: MemoryFileSystem): FileStore {
   function getDirectory(uri: string) {
     const directory = fileSystem.directories.find((item) => item.uri === uri);
     if (!directory?.isAccessible) {
@@ -54,7 +51,7 @@ export function createMemoryFileStore(
   }
 
   return {
-    concurrency,
+    concurrency: 4,
     async requestAccess({ uri }) {
       getDirectory(uri);
     },
@@ -99,23 +96,17 @@ export function createMemoryFileStore(
       const { bytes } = getFile(entry);
       const target = getDirectory(uri);
       assertNameAvailable(target, newName);
-      const writtenBytes = bytes.slice(0, target.freeBytes ?? bytes.length);
-      const copy = target.writeFile(newName, writtenBytes, Date.now());
-      if (target.freeBytes !== null) target.freeBytes -= writtenBytes.length;
-      if (writtenBytes.length < bytes.length) {
+      if (!target.writeCopy(newName, bytes)) {
         throw new AppError('storage_full', `${uri} has no free space`);
       }
-      return createEntry(target, copy);
+      return createEntry(target, target.findFile(newName));
     },
     async deleteFile(entry) {
-      const { bytes } = getFile(entry);
-      const directory = getDirectory(entry.directoryUri);
-      directory.removeFile(entry.name);
-      if (directory.freeBytes !== null) directory.freeBytes += bytes.length;
+      getDirectory(entry.directoryUri).removeFile(getFile(entry).name);
     },
     getFreeSpace: async ({ uri }) => getDirectory(uri).freeBytes,
-    getLocationAccess: async () => locationAccess,
-    requestLocationAccess: async () => locationAccess,
-    openImageSource: async ({ uri }) => ({ uri, releaseSource() {} }),
+    getLocationAccess: async () => 'granted',
+    requestLocationAccess: async () => 'granted',
+    openImageSource: async ({ uri }) => ({ uri }),
   };
 }

@@ -38,6 +38,14 @@ export class MemoryDirectory {
     return file;
   }
 
+  /** Writes as much of `bytes` as fits, and returns whether all of it did. */
+  writeCopy(name: string, bytes: Uint8Array): boolean {
+    const writtenBytes = bytes.slice(0, this.freeBytes ?? bytes.length);
+    this.writeFile(name, writtenBytes, Date.now());
+    if (this.freeBytes !== null) this.freeBytes -= writtenBytes.length;
+    return writtenBytes.length === bytes.length;
+  }
+
   findFile(name: string): MemoryFile | undefined {
     return this.filesByKey.get(getNameKey(name));
   }
@@ -56,6 +64,16 @@ export class MemoryDirectory {
 
   listFiles(): MemoryFile[] {
     return [...this.filesByKey.values()];
+  }
+
+  /** Maps each file name to its content as Latin-1 text. */
+  readContents(): Record<string, string> {
+    return Object.fromEntries(
+      this.listFiles().map(({ name, bytes }) => [
+        name,
+        Buffer.from(bytes).toString('latin1'),
+      ]),
+    );
   }
 
   listFileNames(): string[] {

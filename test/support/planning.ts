@@ -2,8 +2,7 @@ import { DEFAULT_OPTIONS } from '@/rename/domain/defaultOptions';
 import { createPreview } from '@/rename/domain/preview';
 import { scanDirectory } from '@/rename/domain/scanDirectory';
 import { buildJpeg } from './media/jpeg';
-import { createMemoryFileStore } from './memoryFileStore';
-import { MemoryFileSystem } from './memoryFileSystem';
+import { createStorageFixture } from './storageFixture';
 
 /** Each of `files` is a name, or `{ name, exif, subSecond, modifiedAt }`. */
 export function writeFiles(directory, files) {
@@ -28,12 +27,10 @@ export async function previewDirectory(fileStore, directory, options = {}) {
 }
 
 export function createPlanningFixture(files, targetFiles = []) {
-  const fileSystem = new MemoryFileSystem();
-  const source = fileSystem.createDirectory('Camera');
-  const target = fileSystem.createDirectory('Sorted');
+  const { source, target, createFileStore } = createStorageFixture('memory');
   writeFiles(source, files);
   writeFiles(target, targetFiles);
-  return { fileStore: createMemoryFileStore(fileSystem), source, target };
+  return { fileStore: createFileStore(), source, target };
 }
 
 export function planFiles(files, options = {}, targetFiles = []) {

@@ -74,7 +74,7 @@ export function createNameParser(
   function parseGeneratedName(baseName: string): ParsedName | null {
     const match = generatedName.exec(baseName);
     const body = match?.[1] ?? match?.[3];
-    if (!body) return null;
+    if (!match || !body) return null;
 
     const nameDate = findDate(body);
     if (nameDate?.startIndex !== 0) return null;

@@ -1,9 +1,10 @@
 import type { Directory } from '@/files/types';
-import type { DateSource, PlanStatus, RenameOptions } from '@/rename/types';
+import type { ItemStatus } from '@/history/types';
+import type { DateSource, RenameOptions } from '@/rename/types';
 
 type DestinationOptions = Pick<RenameOptions, 'mode' | 'targetDirectory'>;
 
-export function isRunnable(status: PlanStatus): boolean {
+export function isRunnable(status: ItemStatus): boolean {
   return status === 'ready' || status === 'conflict';
 }
 
