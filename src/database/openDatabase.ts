@@ -17,6 +17,11 @@ export async function openDatabase(connection: Connection): Promise<Database> {
       ),
   };
 
+  // Larger pages and in-memory statement journals reduce the writes per batch.
+  await connection.execAsync(
+    'PRAGMA page_size = 32768; PRAGMA temp_store = MEMORY;',
+  );
+
   const [pragma] = await database.selectRows<{ user_version: number }>(
     'PRAGMA user_version',
   );
