@@ -75,5 +75,8 @@ export function getDeviceUtcOffset(unixSeconds: number): number {
 
 /** Formats as `2017-01-13 14:58:33`. */
 export function formatWallClock(wallClock: WallClock): string {
-  return new Date(wallClock * 1000).toISOString().slice(0, 19).replace('T', ' ');
+  return new Date(wallClock * 1000)
+    .toISOString()
+    .slice(0, 19)
+    .replace('T', ' ');
 }

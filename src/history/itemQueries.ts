@@ -26,7 +26,8 @@ const FILTER_CONDITIONS: Record<ItemFilter, string> = {
   all: 'TRUE',
   pending: "status IN ('ready', 'conflict')",
   done: "status = 'done'",
-  withError: 'error IS NOT NULL',
+  failed: "status = 'failed'",
+  notRestored: "status = 'done' AND error IS NOT NULL",
 };
 
 const INSERT_SQL = `
@@ -34,15 +35,27 @@ const INSERT_SQL = `
   SELECT ?1, ${COLUMNS.map((column) => `value ->> '$.${column}'`).join()}
   FROM json_each(?2)`;
 
+/** An upsert with CROSS JOIN, because SQLite plans `UPDATE … FROM json_each` in quadratic time. */
 const UPDATE_SQL = `
-  UPDATE batchItems SET
-    status = value ->> '$.status',
-    error = value ->> '$.error',
-    newUri = coalesce(value ->> '$.newUri', newUri),
-    newName = coalesce(value ->> '$.newName', newName),
-    modifiedAt = coalesce(value ->> '$.modifiedAt', modifiedAt)
-  FROM json_each(?2)
-  WHERE batchId = ?1 AND itemIndex = value ->> '$.itemIndex'`;
+  INSERT INTO batchItems (
+    batchId, itemIndex, id, originalUri, originalName, dateSource, size,
+    status, error, newUri, newName, modifiedAt
+  )
+  SELECT
+    batchId, itemIndex, item.id, originalUri, originalName, dateSource, size,
+    value ->> '$.status',
+    value ->> '$.error',
+    coalesce(value ->> '$.newUri', newUri),
+    coalesce(value ->> '$.newName', newName),
+    coalesce(value ->> '$.modifiedAt', modifiedAt)
+  FROM json_each(?2) CROSS JOIN batchItems AS item
+  WHERE batchId = ?1 AND itemIndex = value ->> '$.itemIndex'
+  ON CONFLICT DO UPDATE SET
+    status = excluded.status,
+    error = excluded.error,
+    newUri = excluded.newUri,
+    newName = excluded.newName,
+    modifiedAt = excluded.modifiedAt`;
 
 async function runInChunks(
   connection: Connection,

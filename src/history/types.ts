@@ -75,7 +75,7 @@ export interface BatchItem {
 export type ItemUpdate = Pick<BatchItem, 'itemIndex' | 'status' | 'error'> &
   Partial<Pick<BatchItem, 'newUri' | 'newName' | 'modifiedAt'>>;
 
-export type ItemFilter = 'all' | 'pending' | 'done' | 'withError';
+export type ItemFilter = 'all' | 'pending' | 'done' | 'failed' | 'notRestored';
 
 export interface ItemPage {
   /** The lowest `itemIndex` to return. */

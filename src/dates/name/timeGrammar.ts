@@ -72,7 +72,7 @@ function matchSeparatedTime(text: string, index: number): TimeMatch | null {
   // Without seconds, `1-20` and `10 12` are as likely pairs of counters, and so
   // is `10_12` unless the date is written with underscores too.
   const isAmbiguous =
-    hourDigits?.length === 1 ||
+    (hourDigits?.length === 1 && separator !== ':') ||
     separator === ' ' ||
     (separator === '_' && text[index - 3] !== '_');
   if (!second && !meridiem && isAmbiguous) return null;

@@ -85,3 +85,20 @@ export function formatWithOptions(
 ): string {
   return formatDate(parsePattern(getPattern(options)), wallClock);
 }
+
+/** Splits `newName` around the date that `options` wrote for `dateUsed`. */
+export function splitAroundDate(
+  newName: string,
+  dateUsed: WallClock | null,
+  options: RenameOptions,
+) {
+  const dateText =
+    dateUsed === null ? '' : formatWithOptions(options, dateUsed);
+  const index = newName.indexOf(dateText);
+  if (index < 0) return { before: newName, dateText: '', after: '' };
+  return {
+    before: newName.slice(0, index),
+    dateText,
+    after: newName.slice(index + dateText.length),
+  };
+}

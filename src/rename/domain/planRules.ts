@@ -1,6 +1,6 @@
 import type { Directory } from '@/files/types';
 import type { ItemStatus } from '@/history/types';
-import type { DateSource, RenameOptions } from '@/rename/types';
+import type { DateSource, Plan, RenameOptions } from '@/rename/types';
 
 type DestinationOptions = Pick<RenameOptions, 'mode' | 'targetDirectory'>;
 
@@ -34,4 +34,8 @@ export function isInPlaceRename(
 
 export function listEnabledSources(options: RenameOptions): DateSource[] {
   return options.sourceOrder.filter((source) => options.sourcesEnabled[source]);
+}
+
+export function countRunnableRows({ statusCounts }: Plan): number {
+  return statusCounts.ready + statusCounts.conflict;
 }

@@ -1,0 +1,10 @@
+import { cacheKeys } from '@/lib/cacheKeys';
+import { useStoreMutation } from '@/lib/useStoreMutation';
+import { useServices } from '@/services/useServices';
+
+export function useSavePreset() {
+  return useStoreMutation(
+    cacheKeys.presets,
+    useServices().presetStore.savePreset,
+  );
+}
