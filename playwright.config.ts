@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { getChromiumLaunchOptions } from './test/support/chromium';
+import { getChromiumLaunchOptions } from './test/support/browser/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'disk', testDir: 'test/disk' },
+  ],
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,
@@ -11,6 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 360, height: 760 },
+    actionTimeout: 30_000,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     launchOptions: getChromiumLaunchOptions(),

@@ -1,7 +1,8 @@
 import { AppError } from '@/lib/appError';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { FLUSH_ITEM_COUNT } from '@/rename/domain/batch/journal';
-import { createBatchFixture, createCameraNames } from '../support/batchFixture';
+import { createBatchFixture } from '../support/batchFixture';
+import { createCameraNames } from '../support/cameraNames';
 
 const OLD_NAME = 'IMG_20170113_145833.jpg';
 const NEW_NAME = '20170113_145833.jpg';

@@ -1,4 +1,5 @@
-import { createBatchFixture, createCameraNames } from '../support/batchFixture';
+import { createBatchFixture } from '../support/batchFixture';
+import { createCameraNames } from '../support/cameraNames';
 import { GPS_TAG } from '../support/documentProviderDouble';
 
 const NAME = 'IMG_20170113_145833.jpg';

@@ -6,14 +6,6 @@ import { previewDirectory, writeFiles } from './planning';
 import { createSqlConnection } from './sqlConnection';
 import { createStorageFixture } from './storageFixture';
 
-/** `IMG_20200101_000000.jpg` and so on, one second apart. */
-export function createCameraNames(count: number) {
-  return Array.from({ length: count }, (_, index) => {
-    const time = new Date(index * 1000).toISOString().slice(11, 19);
-    return `IMG_20200101_${time.replaceAll(':', '')}.jpg`;
-  });
-}
-
 /** Storage and a database that outlive the app processes that `launchApp` starts. */
 export async function createBatchFixture({
   platform = 'memory',
@@ -61,7 +53,9 @@ export async function createBatchFixture({
     runBatch: async (options = {}, control = {}) =>
       app.engine.runBatch(await createPreview(options), control),
     listErrors: async (batchId) =>
-      (await history.listItems(batchId, 'withError')).map((item) => item.error),
+      (await history.listItems(batchId, 'all')).flatMap(
+        (item) => item.error ?? [],
+      ),
     readState: () => ({
       source: source.readContents(),
       target: target.readContents(),
