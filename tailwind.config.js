@@ -18,7 +18,10 @@ const GRID_STEPS = [0, 0.5, 1, 2, 3, 4, 5, 6, 7, 8, 10, 12, 13, 16, 32, 40];
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: [join(__dirname, 'src/**/*.{ts,tsx}')],
+  // Other .ts files are excluded, since Tailwind reads `[-:.]` in a regex as a class.
+  content: ['src/**/*.tsx', 'src/design-system/*.ts'].map((glob) =>
+    join(__dirname, glob),
+  ),
   presets: [require('nativewind/preset')],
   // react-native-web has its own reset, and Tailwind's overrides placeholder colours.
   corePlugins: { preflight: false },
@@ -37,12 +40,13 @@ module.exports = {
       xl: '24px',
       full: '9999px',
     },
+    // On phones, NativeWind's preset takes over the keys serif, sans and mono.
     fontFamily: {
-      serif: 'NotoSerif_500Medium',
-      sans: 'NotoSans_400Regular',
-      sansMedium: 'NotoSans_500Medium',
-      mono: 'IBMPlexMono_400Regular',
-      monoMedium: 'IBMPlexMono_500Medium',
+      heading: 'NotoSerif_500Medium',
+      body: 'NotoSans_400Regular',
+      bodyMedium: 'NotoSans_500Medium',
+      name: 'IBMPlexMono_400Regular',
+      nameMedium: 'IBMPlexMono_500Medium',
     },
     fontSize: {
       12: createFontSize(12, 16),

@@ -3,18 +3,18 @@ import { Text, type TextProps } from 'react-native';
 import { usePalette, type ColorToken } from '@/design-system/usePalette';
 
 const VARIANT_CLASSES = {
-  count: 'font-serif text-32',
-  headline: 'font-serif text-28',
-  title: 'font-serif text-20',
-  heading: 'font-serif text-17',
-  body: 'font-sans text-15',
-  action: 'font-sansMedium text-15',
-  detail: 'font-sans text-13',
-  label: 'font-sansMedium text-13',
-  badge: 'font-sansMedium text-12',
-  sampleName: 'font-monoMedium text-17',
-  name: 'font-monoMedium text-14',
-  oldName: 'font-mono text-13',
+  count: 'font-heading text-32',
+  headline: 'font-heading text-28',
+  title: 'font-heading text-20',
+  heading: 'font-heading text-17',
+  body: 'font-body text-15',
+  action: 'font-bodyMedium text-15',
+  detail: 'font-body text-13',
+  label: 'font-bodyMedium text-13',
+  badge: 'font-bodyMedium text-12',
+  sampleName: 'font-nameMedium text-17',
+  name: 'font-nameMedium text-14',
+  oldName: 'font-name text-13',
 };
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Column } from './Column';
 
 interface Props<Item> {
@@ -18,6 +19,11 @@ export function CardList<Item>({
   header,
   onEndReached,
 }: Props<Item>) {
+  // A browser hides a covered screen, so every row measures 0 and FlashList would
+  // render them all. Phones keep the layout.
+  const isFocused = useIsFocused();
+  if (!isFocused && Platform.OS === 'web') return null;
+
   return (
     <FlashList
       data={items}

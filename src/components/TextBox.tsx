@@ -18,7 +18,7 @@ export function TextBox({ label, isInvalid, className, ...inputProps }: Props) {
       placeholderTextColor={usePalette().inkMuted}
       {...inputProps}
       className={clsx(
-        'min-h-12 rounded-md border bg-card px-3 py-2 font-mono text-15 text-ink',
+        'min-h-12 rounded-md border bg-card px-3 py-2 font-name text-15 text-ink',
         isInvalid ? 'border-danger' : 'border-edge',
         className,
       )}

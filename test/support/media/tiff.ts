@@ -11,6 +11,8 @@ export interface TiffFields {
   reversesTags?: boolean;
   /** Unused bytes between IFD0 and the Exif IFD. */
   gapLength?: number;
+  /** The number of further tags in the Exif IFD. */
+  extraTagCount?: number;
 }
 
 type TagValue = [tag: number, value: string | number | undefined];
@@ -77,6 +79,10 @@ export function buildTiff(fields: TiffFields) {
     [0x9003, fields.original],
     [0x9004, fields.digitized],
     [0x9291, fields.subSecond],
+    ...Array.from(
+      { length: fields.extraTagCount ?? 0 },
+      (_, index): TagValue => [0xa400 + index, index],
+    ),
   ];
 
   return concatBytes(
