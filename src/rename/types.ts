@@ -29,6 +29,7 @@ export interface MediaFile extends FileEntry {
   /** Lower case, without the dot. */
   extension: string;
   kind: 'photo' | 'video';
+  nameAnalysis: NameAnalysis;
 }
 
 /** How an instant was converted to a wall-clock time. */
@@ -46,6 +47,13 @@ export interface SourceDate {
   precision: TimeUnit;
   /** Null when the source holds a wall-clock time already. */
   zoneConversion: ZoneConversion | null;
+}
+
+/** What a base name yields whatever the options are. */
+export interface NameAnalysis {
+  baseName: string;
+  searchText: string;
+  grammarDate: NameDate | null;
 }
 
 export interface ParsedName {

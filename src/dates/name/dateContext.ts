@@ -1,5 +1,11 @@
-import { matchFrom } from '@/lib/regExp';
+import { createAlternation, matchFrom } from '@/lib/regExp';
 import type { NameDate } from './types';
+import {
+  AM_WORDS,
+  CONNECTING_WORDS,
+  MONTH_NAMES,
+  PM_WORDS,
+} from './vocabulary';
 
 /** Lower-case tags count only at the start, because "win" is also a word. */
 const CAMERA_TAG =
@@ -14,6 +20,22 @@ const UTC_MARKER =
 const FRACTION = /(\d{1,6})(?!\d)|[-_.,](\d{3})(?!\d)/y;
 
 const EDGE_SEPARATORS = /^[-_.,\s]+|[-_.,@\s]+$/g;
+
+const DATE_WORD = createAlternation([
+  ...CONNECTING_WORDS,
+  ...AM_WORDS,
+  ...PM_WORDS,
+  ...MONTH_NAMES.flat(),
+]);
+const DATE_CONTINUATION = new RegExp(
+  `^(?:[^a-z]|[\\da-f]{10}|(?:${DATE_WORD})(?![a-z]))`,
+  'i',
+);
+
+/** False when `text` starts with a word that cannot change how a date before it reads. */
+export function canContinueDate(text: string): boolean {
+  return DATE_CONTINUATION.test(text);
+}
 
 export function parseFraction(text: string, endIndex: number): number {
   const match = matchFrom(FRACTION, text, endIndex);

@@ -11,8 +11,8 @@ const ZERO_CODE_POINTS = [
 /** Identifiers whose digits can form a valid date by chance. */
 const IDENTIFIER_PATTERNS = {
   uuid: /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/,
-  hexHash: /(?=[\da-f]{12})[a-f]*\d+[a-f]+\d[\da-f]*/,
-  facebook: /(?:^\d+|\d{7,10})_\d{11,}(?:_\d{4,})+_[a-z](?![a-z])/,
+  hexHash: /(?<![\da-f])(?=[\da-f]{12})[a-f]*\d+[a-f]+\d[\da-f]*/,
+  facebook: /(?<!\d)(?:^\d+|\d{7,10})_\d{11,}(?:_\d{4,})+_[a-z](?![a-z])/,
   flickr: /^\d{8,11}_(?=\d*[a-f]|\d+_[a-z](?![a-z]))[\da-f]{10}(?![\da-z])/,
   unsplash: /\d{13}-[\da-f]{12}(?![\da-z])/,
   // The final lookahead exempts a number that a time or a month follows.

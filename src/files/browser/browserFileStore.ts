@@ -139,7 +139,10 @@ export function createBrowserFileStore(handles: DirectoryHandles): FileStore {
         const copyHandle = await target.handle.getFileHandle(newName, {
           create: true,
         });
-        await snapshot.stream().pipeTo(await copyHandle.createWritable());
+        const stream = await copyHandle.createWritable();
+        // The browser process streams the file; its bytes never enter the page.
+        await stream.write(snapshot);
+        await stream.close();
         return target.statFile(newName);
       }),
 

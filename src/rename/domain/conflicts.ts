@@ -1,63 +1,48 @@
 import { getNameKey, splitFileName } from '@/files/fileName';
-import { compareText, getNaturalSortKey } from '@/lib/compare';
 import type { PlanRow } from '@/rename/types';
 import { MAX_CONFLICT_DIGITS } from './nameRules';
 
-function sortByCaptureOrder(rows: PlanRow[]): PlanRow[] {
-  return rows
-    .map((row) => ({
-      row,
-      time: (row.dateUsed ?? 0) + (row.sourceDate?.fraction ?? 0),
-      nameKey: getNaturalSortKey(splitFileName(row.file.name).baseName),
-    }))
-    .sort(
-      (left, right) =>
-        left.time - right.time || compareText(left.nameKey, right.nameKey),
-    )
-    .map(({ row }) => row);
+function getCaptureTime({ dateUsed, sourceDate }: PlanRow): number {
+  return (dateUsed ?? 0) + (sourceDate?.fraction ?? 0);
 }
 
-function appendNumber(
-  name: string,
-  number: number,
-  digitCount: number,
-): string {
-  const { baseName, extension } = splitFileName(name);
-  return `${baseName}_${String(number).padStart(digitCount, '0')}.${extension}`;
-}
+const NUMBERED_NAME = new RegExp(`_(\\d{1,${MAX_CONFLICT_DIGITS}})(\\.[^.]+)$`);
 
-/** Padding is ignored, so that a file added to `_01`…`_11` gets `_12`. */
-function isNumberTaken(
-  nameKey: string,
-  number: number,
-  takenKeys: Set<string>,
-): boolean {
-  let digitCount = String(number).length;
-  do {
-    if (takenKeys.has(appendNumber(nameKey, number, digitCount))) return true;
-    digitCount += 1;
-  } while (digitCount <= MAX_CONFLICT_DIGITS);
-  return false;
+/**
+ * Maps each name key to the conflict numbers that `takenKeys` use with it. Padding
+ * is ignored, so that a file added to `_01`…`_11` gets `_12`.
+ */
+function indexTakenNumbers(
+  takenKeys: readonly string[],
+): Map<string, Set<number>> {
+  const numbersByKey = new Map<string, Set<number>>();
+  for (const takenKey of takenKeys) {
+    const match = NUMBERED_NAME.exec(takenKey);
+    if (!match) continue;
+    const nameKey = takenKey.slice(0, match.index) + match[2];
+    const numbers = numbersByKey.get(nameKey) ?? new Set();
+    numbersByKey.set(nameKey, numbers.add(Number(match[1])));
+  }
+  return numbersByKey;
 }
 
 /** Gives `rows` the lowest free numbers, padded to one width. */
 function assignNumbers(
   rows: PlanRow[],
-  nameKey: string,
-  takenKeys: Set<string>,
+  takenNumbers: Set<number> | undefined,
 ): void {
   let lastNumber = 0;
-  const assignments = rows.map((row) => {
+  const numbers = rows.map(() => {
     do lastNumber += 1;
-    while (isNumberTaken(nameKey, lastNumber, takenKeys));
-    return { row, number: lastNumber };
+    while (takenNumbers?.has(lastNumber));
+    return lastNumber;
   });
 
   const digitCount = String(lastNumber).length;
-  for (const { row, number } of assignments) {
-    row.newName &&= appendNumber(row.newName, number, digitCount);
-    takenKeys.add(appendNumber(nameKey, number, digitCount));
-  }
+  rows.forEach((row, index) => {
+    const { baseName, extension } = splitFileName(row.newName ?? '');
+    row.newName = `${baseName}_${String(numbers[index]).padStart(digitCount, '0')}.${extension}`;
+  });
 }
 
 function groupByNewName(rows: readonly PlanRow[]): Map<string, PlanRow[]> {
@@ -88,23 +73,28 @@ export function resolveConflicts(
     entryCounts.set(nameKey, (entryCounts.get(nameKey) ?? 0) + 1);
   }
   const groups = groupByNewName(rows);
-  const takenKeys = new Set([...entryCounts.keys(), ...groups.keys()]);
+  let takenNumbers: Map<string, Set<number>> | undefined;
 
   groups.forEach((group, nameKey) => {
     const entryCount = entryCounts.get(nameKey) ?? 0;
     if (group.length === 1 && entryCount === 0) return;
 
-    const sortedRows = sortByCaptureOrder(group);
-    let unnumberedRow = entryCount === 0 ? sortedRows[0] : undefined;
+    // The sort is stable, so equal times keep the order of `rows`.
+    group.sort((left, right) => getCaptureTime(left) - getCaptureTime(right));
+    let unnumberedRow = entryCount === 0 ? group[0] : undefined;
     if (isInPlace && entryCount === 1) {
       unnumberedRow = group.find(
         (row) => getNameKey(row.file.name) === nameKey,
       );
     }
 
-    const numberedRows = sortedRows.filter((row) => row !== unnumberedRow);
+    const numberedRows = group.filter((row) => row !== unnumberedRow);
     if (numberedRows.length === 0) return;
-    assignNumbers(numberedRows, nameKey, takenKeys);
+    takenNumbers ??= indexTakenNumbers([
+      ...entryCounts.keys(),
+      ...groups.keys(),
+    ]);
+    assignNumbers(numberedRows, takenNumbers.get(nameKey));
     for (const row of group) row.status = 'conflict';
   });
 }

@@ -1,4 +1,3 @@
-import { splitFileName } from '@/files/fileName';
 import type { FileStore } from '@/files/types';
 import type { TaskControl } from '@/lib/task';
 import type {
@@ -84,7 +83,7 @@ export function createDateReader(
     const parseName = createNameParser(options);
     const datedFiles = files.map((file): DatedFile => ({
       file,
-      parsedName: parseName(splitFileName(file.name).baseName),
+      parsedName: parseName(file.nameAnalysis),
       sourceDate: null,
     }));
 

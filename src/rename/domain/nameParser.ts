@@ -2,7 +2,7 @@ import { findNameDate } from '@/dates/name/findNameDate';
 import { createSearchText } from '@/dates/name/searchText';
 import type { NameDate } from '@/dates/name/types';
 import { createAlternation } from '@/lib/regExp';
-import type { ParsedName, RenameOptions } from '@/rename/types';
+import type { NameAnalysis, ParsedName, RenameOptions } from '@/rename/types';
 import { getBuiltInPattern, getPattern } from './pattern';
 import { createPatternMatcher, createPatternSource } from './patternMatcher';
 
@@ -21,18 +21,21 @@ function chooseDate(grammarDate: NameDate, patternDate: NameDate): NameDate {
     : patternDate;
 }
 
-/** Returns a function that applies the grammar and the current custom pattern. */
+export function analyzeName(baseName: string): NameAnalysis {
+  const searchText = createSearchText(baseName);
+  return { baseName, searchText, grammarDate: findNameDate(searchText) };
+}
+
+/** Returns a function that weighs the grammar's date against the custom pattern's. */
 export function createDateFinder(
   options: RenameOptions,
-): (text: string) => NameDate | null {
+): (analysis: NameAnalysis) => NameDate | null {
   const matchPattern =
     options.format === 'custom'
       ? createPatternMatcher(getPattern(options))
       : null;
 
-  return (text) => {
-    const searchText = createSearchText(text);
-    const grammarDate = findNameDate(searchText);
+  return ({ searchText, grammarDate }) => {
     const patternDate = matchPattern?.(searchText) ?? null;
     return grammarDate && patternDate
       ? chooseDate(grammarDate, patternDate)
@@ -67,16 +70,17 @@ function createGeneratedNameExpression(options: RenameOptions): RegExp {
  */
 export function createNameParser(
   options: RenameOptions,
-): (baseName: string) => ParsedName {
+): (analysis: NameAnalysis) => ParsedName {
   const findDate = createDateFinder(options);
   const generatedName = createGeneratedNameExpression(options);
 
-  function parseGeneratedName(baseName: string): ParsedName | null {
+  function parseGeneratedName(analysis: NameAnalysis): ParsedName | null {
+    const { baseName } = analysis;
     const match = generatedName.exec(baseName);
     const body = match?.[1] ?? match?.[3];
     if (!match || !body) return null;
 
-    const nameDate = findDate(body);
+    const nameDate = findDate(body === baseName ? analysis : analyzeName(body));
     if (nameDate?.startIndex !== 0) return null;
     if ((body[nameDate.endIndex] ?? '_') !== '_') return null;
     return {
@@ -90,13 +94,14 @@ export function createNameParser(
     };
   }
 
-  function parseOtherName(baseName: string): ParsedName {
-    const nameDate = findDate(baseName);
+  function parseOtherName(analysis: NameAnalysis): ParsedName {
+    const { baseName } = analysis;
+    const nameDate = findDate(analysis);
     const dateText = nameDate
       ? baseName.slice(nameDate.startIndex, nameDate.endIndex)
       : '';
     return { baseName, nameDate, dateText, generatedParts: null };
   }
 
-  return (baseName) => parseGeneratedName(baseName) ?? parseOtherName(baseName);
+  return (analysis) => parseGeneratedName(analysis) ?? parseOtherName(analysis);
 }

@@ -1,4 +1,4 @@
-import { removeNameDate } from '@/dates/name/dateContext';
+import { canContinueDate, removeNameDate } from '@/dates/name/dateContext';
 import { UNIT_SECONDS, type WallClock } from '@/dates/wallClock';
 import { createAlternation } from '@/lib/regExp';
 import type {
@@ -7,7 +7,7 @@ import type {
   RenameOptions,
   SourceDate,
 } from '@/rename/types';
-import { createDateFinder } from './nameParser';
+import { analyzeName, createDateFinder } from './nameParser';
 import { FORBIDDEN_CHARACTERS, matchesIgnoringNumber } from './nameRules';
 import { formatDate, getPattern, parsePattern } from './pattern';
 import { createFilenameDate } from './sourceDates';
@@ -88,7 +88,9 @@ export function createNameBuilder(options: RenameOptions): NameBuilder {
   function extendsDate(dateText: string, rest: string): boolean {
     return (
       options.format === 'custom' &&
-      findDate(`${dateText}_${rest}_00`)?.endIndex !== dateText.length
+      canContinueDate(rest) &&
+      findDate(analyzeName(`${dateText}_${rest}_00`))?.endIndex !==
+        dateText.length
     );
   }
 

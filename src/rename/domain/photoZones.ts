@@ -1,7 +1,4 @@
-import { findNameDate } from '@/dates/name/findNameDate';
-import { createSearchText } from '@/dates/name/searchText';
 import { UNIT_SECONDS } from '@/dates/wallClock';
-import { splitFileName } from '@/files/fileName';
 import type { TaskControl } from '@/lib/task';
 import type { MediaFile, ZoneConversion } from '@/rename/types';
 import type { ExifCache } from './exifCache';
@@ -30,9 +27,7 @@ function listUtcNamedPhotos(files: readonly MediaFile[]): UtcNamedFile[] {
   return files
     .filter(canContainExif)
     .flatMap((file) => {
-      const nameDate = findNameDate(
-        createSearchText(splitFileName(file.name).baseName),
-      );
+      const nameDate = file.nameAnalysis.grammarDate;
       return nameDate?.timeBase === 'utc'
         ? [{ file, utcTime: nameDate.wallClock }]
         : [];

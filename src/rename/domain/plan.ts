@@ -13,6 +13,7 @@ import { createNameBuilder, type NameBuilder } from './naming';
 import { markWarnings } from './warnings';
 
 export interface PlanInput {
+  /** In the natural order of their names, which numbers conflicts of equal time. */
   datedFiles: readonly DatedFile[];
   options: RenameOptions;
   /** The name of every entry in the destination directory. */

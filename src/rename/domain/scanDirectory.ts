@@ -1,3 +1,4 @@
+import { splitFileName } from '@/files/fileName';
 import type { Directory, FileStore } from '@/files/types';
 import { compareText, getNaturalSortKey } from '@/lib/compare';
 import type { TaskControl } from '@/lib/task';
@@ -27,7 +28,10 @@ export async function scanDirectory(
     control,
   );
   const mediaFiles = listing.files
-    .map((entry) => ({ entry, sortKey: getNaturalSortKey(entry.name) }))
+    .map((entry) => ({
+      entry,
+      sortKey: getNaturalSortKey(splitFileName(entry.name).baseName),
+    }))
     .sort((left, right) => compareText(left.sortKey, right.sortKey))
     .map(({ entry }) => createMediaFile(entry));
 

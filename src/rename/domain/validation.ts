@@ -1,5 +1,5 @@
 import type { RenameOptions } from '@/rename/types';
-import { createDateFinder } from './nameParser';
+import { analyzeName, createDateFinder } from './nameParser';
 import { FORBIDDEN_CHARACTERS } from './nameRules';
 import {
   formatWithOptions,
@@ -87,7 +87,9 @@ function validateTokens(options: RenameOptions): string | null {
 
 function validateSample(options: RenameOptions): string | null {
   const sample = formatWithOptions(options, SAMPLE_TIME);
-  if (createDateFinder(options)(sample)?.endIndex !== sample.length) {
+  if (
+    createDateFinder(options)(analyzeName(sample))?.endIndex !== sample.length
+  ) {
     return 'This would look like a random code, not a date. Add a separator such as - or _.';
   }
   return options.prefix ? null : validateNameStart(sample);
