@@ -1,4 +1,4 @@
-import { CAMERA } from '../support/browser/appDriver';
+import { CAMERA, SORTED } from '../support/browser/appDriver';
 import { expect, test } from '../support/browser/fixtures';
 import {
   pauseMovesAfter,
@@ -51,4 +51,38 @@ test('Cancel stops a run, and Result counts what was renamed', async ({
   ).length;
   expect(renamedCount).toBeLessThan(200);
   await expect(app.getText(`${renamedCount} files renamed`)).toBeVisible();
+});
+
+test('a Move to a full volume stops once and leaves no partial file', async ({
+  app,
+  page,
+}) => {
+  const files = { 'IMG_20170113_145833.jpg': 'photo' };
+  await app.openOptions(files);
+  await app.chooseTarget('Move');
+  // What Chromium does when the target is on another volume that is full.
+  await page.evaluate(() => {
+    FileSystemFileHandle.prototype.move = async (directory, name) => {
+      await directory.getFileHandle(name, { create: true });
+      throw new DOMException('', 'InvalidStateError');
+    };
+    FileSystemWritableFileStream.prototype.write = async function () {
+      await this.abort();
+      throw new DOMException('', 'QuotaExceededError');
+    };
+  });
+
+  await app.previewAndRun();
+
+  await expect(app.getText(/The storage is full/)).toHaveCount(1);
+  expect(await app.storage.readFiles(CAMERA)).toEqual(files);
+  expect(await app.listNames(SORTED)).toEqual([]);
+});
+
+test('a covered screen renders none of its rows', async ({ app, page }) => {
+  await runHalfOf(app, 200);
+
+  await expect(
+    page.getByRole('checkbox', { name: /^IMG_/, includeHidden: true }),
+  ).toHaveCount(0);
 });

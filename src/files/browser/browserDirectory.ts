@@ -6,6 +6,7 @@ import { getErrorName } from './browserErrors';
 export class BrowserDirectory {
   readonly uri: string;
   readonly handle: FileSystemDirectoryHandle;
+  readonly urisOnOtherVolumes = new Set<string>();
   private readonly fileHandles = new Map<string, FileSystemFileHandle>();
   private readonly snapshots = new Map<string, File>();
   private knownEntryName: string | undefined;
@@ -53,6 +54,13 @@ export class BrowserDirectory {
       size,
       modifiedAt,
     };
+  }
+
+  async deleteFile(name: string): Promise<void> {
+    this.evictFile(name);
+    // The lookup rejects for a directory, which `removeEntry` would delete.
+    await this.handle.getFileHandle(name);
+    await this.handle.removeEntry(name);
   }
 
   async hasEntry(name: string): Promise<boolean> {

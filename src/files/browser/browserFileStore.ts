@@ -2,14 +2,10 @@ import { AppError } from '@/lib/appError';
 import { ignoreMissingFile } from '../missingFile';
 import type { FileEntry, FileStore, LocationAccess } from '../types';
 import { BrowserDirectory } from './browserDirectory';
-import { convertBrowserError, getErrorName } from './browserErrors';
+import { convertBrowserError } from './browserErrors';
+import { moveToDirectory, renameInDirectory } from './browserMove';
 import type { DirectoryHandles } from './directoryHandles';
 import { listBrowserDirectory } from './listBrowserDirectory';
-
-const UNSUPPORTED_MOVE_ERRORS = [
-  'NotSupportedError',
-  'InvalidModificationError',
-];
 
 /** Chrome on Android zeroes GPS tags on read, and a page cannot ask for them. */
 async function getLocationAccess(): Promise<LocationAccess> {
@@ -59,20 +55,6 @@ export function createBrowserFileStore(handles: DirectoryHandles): FileStore {
     );
   }
 
-  async function moveHandle(
-    source: BrowserDirectory,
-    name: string,
-    target: BrowserDirectory,
-    newName: string,
-  ) {
-    const fileHandle = await source.getFileHandle(name);
-    await target.assertNameFree(newName);
-    source.evictFile(name);
-    target.evictFile(newName);
-    await fileHandle.move(target.handle, newName);
-    target.cacheFileHandle(fileHandle);
-  }
-
   return {
     concurrency: 16,
 
@@ -113,24 +95,14 @@ export function createBrowserFileStore(handles: DirectoryHandles): FileStore {
       }),
 
     renameFile: (file, newName) =>
-      runInDirectory(file.directoryUri, async (directory) => {
-        await moveHandle(directory, file.name, directory, newName);
-        return directory.createEntry(newName, file.size, file.modifiedAt);
-      }),
+      runInDirectory(file.directoryUri, (directory) =>
+        renameInDirectory(directory, file, newName),
+      ),
 
     moveFile: (file, { uri }) =>
-      runInBoth(file, uri, async (source, target) => {
-        await moveHandle(source, file.name, target, file.name).catch(
-          (cause: unknown) => {
-            if (!UNSUPPORTED_MOVE_ERRORS.includes(getErrorName(cause)))
-              throw cause;
-            throw new AppError('move_unsupported', `cannot move to ${uri}`, {
-              cause,
-            });
-          },
-        );
-        return target.statFile(file.name);
-      }),
+      runInBoth(file, uri, (source, target) =>
+        moveToDirectory(source, file, target),
+      ),
 
     copyFile: (file, { uri }, newName) =>
       runInBoth(file, uri, async (source, target) => {
@@ -147,12 +119,9 @@ export function createBrowserFileStore(handles: DirectoryHandles): FileStore {
       }),
 
     deleteFile: (file) =>
-      runInDirectory(file.directoryUri, async (directory) => {
-        directory.evictFile(file.name);
-        // The lookup rejects for a directory, which `removeEntry` would delete.
-        await directory.handle.getFileHandle(file.name);
-        await directory.handle.removeEntry(file.name);
-      }),
+      runInDirectory(file.directoryUri, (directory) =>
+        directory.deleteFile(file.name),
+      ),
 
     getFreeSpace: async () => null,
     getLocationAccess,
