@@ -55,8 +55,13 @@ export function createJournal(historyStore: HistoryStore, job: Job): Journal {
         await flushUpdates(state);
         return { batchId, stopError: state.stopError };
       } catch (error) {
-        // The stored operation stays pending, so recovery rebuilds the outcomes.
-        return { batchId, stopError: getErrorCode(error) };
+        const stopError = getErrorCode(error);
+        const status = job.operation === 'run' ? 'failed' : state.status;
+        // If this fails too, the operation stays pending and recovery rebuilds it.
+        await flushUpdates({ ...state, status, stopError }).catch(
+          () => undefined,
+        );
+        return { batchId, stopError };
       }
     },
   };

@@ -1,18 +1,22 @@
 import { splitFileName } from '@/files/fileName';
 import type { Job, Transfer } from './types';
 
-/** Derived from stored values only, so that recovery can compute it again. */
-function getTemporaryBaseName(job: Job, transfer: Transfer): string {
-  return `daymark-${job.batchId}-${transfer.itemIndex}`;
+/**
+ * Uses stored values only, so that recovery can compute the name again. The media
+ * extension stays: galleries keep showing the file, and Chromium delays every
+ * write to an unknown extension.
+ */
+function createName(job: Job, transfer: Transfer, marker: string): string {
+  const { extension } = splitFileName(transfer.fromName);
+  return `daymark-${job.batchId}-${transfer.itemIndex}${marker}.${extension}`;
 }
 
-/** For the file itself. It keeps its extension, so galleries still show it. */
+/** For the file itself, between two steps of a transfer. */
 export function getTemporaryName(job: Job, transfer: Transfer): string {
-  const { extension } = splitFileName(transfer.fromName);
-  return `${getTemporaryBaseName(job, transfer)}.${extension}`;
+  return createName(job, transfer, '');
 }
 
 /** For a copy that is not verified yet. */
 export function getPartialName(job: Job, transfer: Transfer): string {
-  return `${getTemporaryBaseName(job, transfer)}.part`;
+  return createName(job, transfer, '-partial');
 }
