@@ -23,8 +23,10 @@ function readOutput(...segments: string[]) {
 }
 
 function checkBundles() {
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecodeFlag = process.arch === 'x64' ? '' : '--no-bytecode';
   runCommand(
-    `expo export -p android -p ios --no-bytecode --source-maps --output-dir "${join(workDirectory, 'export')}"`,
+    `expo export -p android -p ios ${bytecodeFlag} --source-maps --output-dir "${join(workDirectory, 'export')}"`,
   );
   for (const platform of ['android', 'ios']) {
     const directory = join('export/_expo/static/js', platform);
