@@ -25,6 +25,8 @@ module.exports = {
   presets: [require('nativewind/preset')],
   // react-native-web has its own reset, and Tailwind's overrides placeholder colours.
   corePlugins: { preflight: false },
+  // Colours follow the media query below. With 'media', NativeWind throws in development.
+  darkMode: 'class',
   theme: {
     colors: mapEntries(palette.light, ([token]) => [
       token,

@@ -6,7 +6,7 @@ export interface MemoryFile {
   modifiedAt: number;
 }
 
-export const DEFAULT_MODIFIED_AT = Date.UTC(2021, 5, 15, 12, 0, 0);
+const DEFAULT_MODIFIED_AT = Date.UTC(2021, 5, 15, 12, 0, 0);
 
 /** A directory whose lookups ignore letter case and Unicode form. */
 export class MemoryDirectory {

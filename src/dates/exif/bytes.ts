@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 import type { ReadBytes } from './types';
 
 /** The first read. It contains the date of about 99% of camera JPEGs. */
-export const HEAD_BYTES = 16 * 1024;
+const HEAD_BYTES = 16 * 1024;
 /** Large enough for a 64 KiB EXIF block encoded as hexadecimal text. */
 export const MAX_READ_BYTES = 144 * 1024;
 export const MAX_READ_COUNT = 32;

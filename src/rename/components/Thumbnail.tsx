@@ -14,7 +14,7 @@ interface Props {
 export const Thumbnail = memo(function Thumbnail({ file, isLarge }: Props) {
   const uri = useImageUri(file);
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const sizeClass = isLarge ? 'h-32 w-full rounded-lg' : 'h-12 w-12 rounded-sm';
+  const sizeClass = isLarge ? 'h-32 w-full rounded-lg' : 'h-10 w-10 rounded-sm';
 
   return (
     <View

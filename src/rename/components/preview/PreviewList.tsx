@@ -29,7 +29,7 @@ export function PreviewList({ preview }: Props) {
       <Pressable
         role="button"
         onPress={() => setOpenRow(row)}
-        className="flex-row gap-3 p-3 active:bg-band"
+        className="flex-row gap-2 py-3 pl-3 pr-2 active:bg-band"
       >
         <Thumbnail file={row.file} />
         <PlannedChange row={row} options={options} />
