@@ -8,7 +8,6 @@ import { queryClient } from '@/lib/queryClient';
 import { useRenameFlow } from '@/rename/hooks/useRenameFlow';
 import { createServices } from '@/services/createServices';
 import { App } from '../../App';
-import { getTreeUri } from '../support/documentProviderDouble';
 import { writeFiles } from '../support/planning';
 import { createSqlConnection } from '../support/sqlConnection';
 import { createStorageFixture } from '../support/storageFixture';
@@ -39,8 +38,12 @@ async function launchApp({ quirks = {}, defaultMode = 'overwrite' } = {}) {
   ]);
   Directory.pickDirectoryAsync
     .mockReset()
-    .mockResolvedValueOnce({ uri: `${getTreeUri(storage.source)}/` })
-    .mockResolvedValueOnce({ uri: `${getTreeUri(storage.target)}/` });
+    .mockResolvedValueOnce({
+      uri: `${storage.provider.getTreeUri(storage.source)}/`,
+    })
+    .mockResolvedValueOnce({
+      uri: `${storage.provider.getTreeUri(storage.target)}/`,
+    });
 
   const services = await createServices(
     createAndroidFileServices(storage.provider.module),

@@ -112,3 +112,21 @@ it('rejects a directory of more than 200,000 entries', async () => {
     code: 'directory_too_large',
   });
 });
+
+it('keeps a file that appears during a run on a provider that replaces', async () => {
+  const { source, runBatch } = await createFixture({
+    quirks: { replacesTakenName: true },
+  });
+  const onProgress = jest
+    .fn()
+    .mockImplementationOnce(() =>
+      source.writeFile('20170113_145833.jpg', 'other'),
+    );
+
+  await runBatch({}, { onProgress });
+
+  expect(source.readContents()).toEqual({
+    [NAME]: `content of ${NAME}`,
+    '20170113_145833.jpg': 'other',
+  });
+});

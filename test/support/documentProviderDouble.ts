@@ -4,12 +4,10 @@ import type { MemoryDirectory, MemoryFileSystem } from './memoryFileSystem';
 /** Stands for the GPS tags in a file's content. */
 export const GPS_TAG = 'GPS:48.1,11.5';
 
-const TREE_URI_PREFIX = 'content://com.android.externalstorage.documents/tree/';
-
 const DEFAULT_QUIRKS = {
   /** Android 9 throws from a rename that succeeded. */
   throwsAfterRename: false,
-  /** Otherwise a taken name becomes `name (1)`. */
+  /** A third-party provider. Otherwise a taken name becomes `name (1)`. */
   replacesTakenName: false,
   supportsRename: true,
   supportsMove: true,
@@ -18,10 +16,6 @@ const DEFAULT_QUIRKS = {
   inaccessibleCode: 'ERR_ACCESS_DENIED',
   isLoading: false,
 };
-
-export function getTreeUri(directory: MemoryDirectory) {
-  return TREE_URI_PREFIX + directory.name;
-}
 
 function createNativeError(code: string) {
   return Object.assign(new Error(code), { code });
@@ -45,8 +39,15 @@ export function createDocumentProviderDouble(
   const quirks = { ...DEFAULT_QUIRKS, ...overrides };
   const callCounts = { list: 0, query: 0, open: 0, write: 0 };
 
+  function getTreeUri(directory: MemoryDirectory) {
+    const authority = quirks.replacesTakenName
+      ? 'com.example.documents'
+      : 'com.android.externalstorage.documents';
+    return `content://${authority}/tree/${directory.name}`;
+  }
+
   function getDirectory(uri: string) {
-    const [name] = uri.slice(TREE_URI_PREFIX.length).split('/document/');
+    const [name] = uri.split('/tree/')[1].split('/document/');
     const directory = fileSystem.directories.find((item) => item.name === name);
     if (!directory?.isAccessible)
       throw createNativeError(quirks.inaccessibleCode);
@@ -175,5 +176,5 @@ export function createDocumentProviderDouble(
       return freeBytes;
     },
   };
-  return { module, quirks, callCounts };
+  return { module, quirks, callCounts, getTreeUri };
 }

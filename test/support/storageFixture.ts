@@ -1,8 +1,5 @@
 import { createAndroidFileStore } from '@/files/android/androidFileStore';
-import {
-  createDocumentProviderDouble,
-  getTreeUri,
-} from './documentProviderDouble';
+import { createDocumentProviderDouble } from './documentProviderDouble';
 import { createMemoryFileStore } from './memoryFileStore';
 import { MemoryFileSystem } from './memoryFileSystem';
 
@@ -25,7 +22,8 @@ export function createStorageFixture(
     source: fileSystem.createDirectory('Camera'),
     target: fileSystem.createDirectory('Sorted'),
     grantDirectory: (directory) => ({
-      uri: platform === 'android' ? getTreeUri(directory) : directory.uri,
+      uri:
+        platform === 'android' ? provider.getTreeUri(directory) : directory.uri,
       name: directory.name,
     }),
     createFileStore: (wrap = (boundary) => boundary) =>

@@ -6,6 +6,7 @@ import { ignoreMissingFile } from '../missingFile';
 import type { FileEntry, FileStore } from '../types';
 import { DocumentIndex } from './documentIndex';
 import type { DocumentEntry, DocumentTreeModule } from './documentTreeModule';
+import { createLiveNameCheck } from './liveNameCheck';
 import { assertTreeAccessible, throwProviderError } from './providerErrors';
 
 export type LocationPermission = Pick<
@@ -34,6 +35,15 @@ export function createAndroidFileStore(
   locationPermission: LocationPermission,
 ): FileStore {
   const indexesByUri = new Map<string, DocumentIndex>();
+
+  const checkLiveName = createLiveNameCheck(module);
+
+  /** Android's own provider never replaces, so the index suffices. Others might. */
+  async function assertNameFree(treeUri: string, name: string) {
+    getIndex(treeUri).assertNameFree(name);
+    if (getAuthority(treeUri) !== LOCAL_STORAGE_AUTHORITY)
+      await checkLiveName(treeUri, name);
+  }
 
   function callProvider<Result>(
     treeUris: string[],
@@ -134,7 +144,7 @@ export function createAndroidFileStore(
       ),
 
     async renameFile(file, newName) {
-      getIndex(file.directoryUri).assertNameFree(newName);
+      await assertNameFree(file.directoryUri, newName);
       const result = await renameDocument(file, newName);
       if (!isSubstituteName(result.name, newName)) return result;
 
@@ -153,7 +163,7 @@ export function createAndroidFileStore(
           `no native move to ${targetUri}`,
         );
 
-      getIndex(targetUri).assertNameFree(file.name);
+      await assertNameFree(targetUri, file.name);
       try {
         const result = await callProvider(
           [sourceUri, targetUri],

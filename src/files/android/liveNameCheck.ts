@@ -1,0 +1,26 @@
+import { MAX_ENTRY_COUNT } from '../entryLimit';
+import { DocumentIndex } from './documentIndex';
+import type { DocumentTreeModule } from './documentTreeModule';
+import { throwProviderError } from './providerErrors';
+
+/**
+ * Returns a function that checks a name against a new listing. Concurrent checks
+ * of one directory share the listing.
+ */
+export function createLiveNameCheck(module: DocumentTreeModule) {
+  const pendingIndexes = new Map<string, Promise<DocumentIndex>>();
+
+  function readIndex(treeUri: string) {
+    return module
+      .listChildren(treeUri, MAX_ENTRY_COUNT)
+      .then(({ documents }) => new DocumentIndex(documents))
+      .catch((cause: unknown) => throwProviderError(module, [treeUri], cause))
+      .finally(() => pendingIndexes.delete(treeUri));
+  }
+
+  return async (treeUri: string, name: string): Promise<void> => {
+    const pendingIndex = pendingIndexes.get(treeUri) ?? readIndex(treeUri);
+    pendingIndexes.set(treeUri, pendingIndex);
+    (await pendingIndex).assertNameFree(name);
+  };
+}
