@@ -59,6 +59,7 @@ export const MIGRATIONS = [
     error TEXT,
     size INTEGER NOT NULL,
     modifiedAt INTEGER NOT NULL,
+    hasNameCollision INTEGER NOT NULL,
     PRIMARY KEY (batchId, itemIndex)
   ) WITHOUT ROWID;
 

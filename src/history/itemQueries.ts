@@ -20,6 +20,7 @@ const COLUMNS: (keyof BatchItem)[] = [
   'error',
   'size',
   'modifiedAt',
+  'hasNameCollision',
 ];
 
 const FILTER_CONDITIONS: Record<ItemFilter, string> = {
@@ -39,7 +40,7 @@ const INSERT_SQL = `
 const UPDATE_SQL = `
   INSERT INTO batchItems (
     batchId, itemIndex, id, originalUri, originalName, dateSource, size,
-    status, error, newUri, newName, modifiedAt
+    status, error, newUri, newName, modifiedAt, hasNameCollision
   )
   SELECT
     batchId, itemIndex, item.id, originalUri, originalName, dateSource, size,
@@ -47,7 +48,8 @@ const UPDATE_SQL = `
     value ->> '$.error',
     coalesce(value ->> '$.newUri', newUri),
     coalesce(value ->> '$.newName', newName),
-    coalesce(value ->> '$.modifiedAt', modifiedAt)
+    coalesce(value ->> '$.modifiedAt', modifiedAt),
+    coalesce(value ->> '$.hasNameCollision', hasNameCollision)
   FROM json_each(?2) CROSS JOIN batchItems AS item
   WHERE batchId = ?1 AND itemIndex = value ->> '$.itemIndex'
   ON CONFLICT DO UPDATE SET
@@ -55,7 +57,8 @@ const UPDATE_SQL = `
     error = excluded.error,
     newUri = excluded.newUri,
     newName = excluded.newName,
-    modifiedAt = excluded.modifiedAt`;
+    modifiedAt = excluded.modifiedAt,
+    hasNameCollision = excluded.hasNameCollision`;
 
 async function runInChunks(
   connection: Connection,

@@ -69,11 +69,15 @@ export interface BatchItem {
   /** `size` and `modifiedAt` identify the file as this app last saw it. */
   size: number;
   modifiedAt: number;
+  /** 1 when the last run or undo found the file's current name in its destination. */
+  hasNameCollision: 0 | 1;
 }
 
 /** Omitted optional fields keep their stored values. */
 export type ItemUpdate = Pick<BatchItem, 'itemIndex' | 'status' | 'error'> &
-  Partial<Pick<BatchItem, 'newUri' | 'newName' | 'modifiedAt'>>;
+  Partial<
+    Pick<BatchItem, 'newUri' | 'newName' | 'modifiedAt' | 'hasNameCollision'>
+  >;
 
 export type ItemFilter = 'all' | 'pending' | 'done' | 'failed' | 'notRestored';
 

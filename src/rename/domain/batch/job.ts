@@ -36,7 +36,14 @@ export function hasTwoDirectories(job: Job): boolean {
 }
 
 export function createTransfer({ operation }: Job, item: BatchItem): Transfer {
-  const { itemIndex, originalName, newName, size, modifiedAt } = item;
+  const {
+    itemIndex,
+    originalName,
+    newName,
+    size,
+    modifiedAt,
+    hasNameCollision,
+  } = item;
   if (newName === null) throw new Error(`item ${itemIndex} has no newName`);
   return {
     itemIndex,
@@ -44,6 +51,7 @@ export function createTransfer({ operation }: Job, item: BatchItem): Transfer {
     toName: operation === 'run' ? newName : originalName,
     size,
     modifiedAt,
+    hasNameCollision,
   };
 }
 

@@ -1,6 +1,7 @@
 import { getErrorCode, type ErrorCode } from '@/lib/appError';
 import { hasSameContent } from './fileIdentity';
 import { hasTwoDirectories } from './job';
+import { getTemporaryName } from './temporaryNames';
 import { moveToFinalName, relocateFile } from './transferFile';
 import { readTransferStates, type TransferState } from './transferState';
 import type { Job, TransferOutcome, UncertainTransfer } from './types';
@@ -63,6 +64,27 @@ async function repairTransfer(
   return { transfer, result: null, error };
 }
 
+/** Gives files their old names back while `job.toDirectory` cannot be inspected. */
+async function restoreTemporaryFiles(
+  job: Job,
+  uncertainTransfers: UncertainTransfer[],
+) {
+  const oldNames = new Map(
+    uncertainTransfers.map(({ transfer }) => [
+      getTemporaryName(job, transfer),
+      transfer.fromName,
+    ]),
+  );
+  const { files } = await job.fileStore.listDirectory(
+    job.fromDirectory,
+    (name) => oldNames.has(name),
+  );
+  for (const file of files) {
+    const oldName = oldNames.get(file.name);
+    if (oldName) await job.fileStore.renameFile(file, oldName);
+  }
+}
+
 /**
  * Determines from storage what happened to `uncertainTransfers`, and leaves each
  * file under either its old or its final name. Never rejects.
@@ -100,5 +122,9 @@ export async function reconcileTransfers(
       remaining.delete(uncertain);
     }
   }
-  return { outcomes, error: remaining.size > 0 ? lastError : null };
+  if (remaining.size === 0) return { outcomes, error: null };
+
+  // These transfers stay uncertain whether or not this succeeds.
+  await restoreTemporaryFiles(job, [...remaining]).catch(() => undefined);
+  return { outcomes, error: lastError };
 }

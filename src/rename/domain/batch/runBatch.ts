@@ -33,6 +33,7 @@ function createItem(
     error: isNameTaken ? 'name_taken' : null,
     size: row.file.size,
     modifiedAt: row.file.modifiedAt,
+    hasNameCollision: existingKeys.has(getNameKey(row.file.name)) ? 1 : 0,
   };
 }
 

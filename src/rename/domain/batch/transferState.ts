@@ -64,7 +64,7 @@ export async function readTransferStates(
     let intermediate = temporary;
     if (!job.isCopy && !original && !final) {
       intermediate ??=
-        (hasTwoDirectories(job)
+        (hasTwoDirectories(job) && !transfer.hasNameCollision
           ? requireSize(to.findFile(transfer.fromName))
           : undefined) ??
         requireIdentity(to.findFile(getSubstituteName(transfer.toName)));

@@ -25,6 +25,8 @@ export interface Transfer {
   /** The expected size and modification time of the file at `fromName`. */
   size: number;
   modifiedAt: number;
+  /** 1 when another file had `fromName` in the destination before the job began. */
+  hasNameCollision: 0 | 1;
 }
 
 /** A transfer that may have changed storage. `error` is null after a crash. */

@@ -29,12 +29,20 @@ export async function undoBatch(
   const initialUpdates: ItemUpdate[] = [];
   for (const item of await historyStore.listItems(batchId, 'done')) {
     const transfer = createTransfer(job, item);
-    transfer.modifiedAt = await laterChanges.resolveModifiedAt(transfer);
+    const modifiedAt = await laterChanges.resolveModifiedAt(transfer);
+    const hasNameCollision = existingKeys.has(getNameKey(transfer.fromName))
+      ? 1
+      : 0;
     const error = existingKeys.has(getNameKey(transfer.toName))
       ? 'name_taken'
       : null;
-    if (!error) transfers.push(transfer);
-    if (error || item.error || transfer.modifiedAt !== item.modifiedAt) {
+    if (!error) transfers.push({ ...transfer, modifiedAt, hasNameCollision });
+
+    const isItemOutdated =
+      item.error !== null ||
+      modifiedAt !== item.modifiedAt ||
+      hasNameCollision !== item.hasNameCollision;
+    if (error || isItemOutdated) {
       const outcome = laterChanges.explainOutcome({
         transfer,
         result: null,
@@ -42,7 +50,8 @@ export async function undoBatch(
       });
       initialUpdates.push({
         ...createItemUpdate(job, outcome),
-        modifiedAt: transfer.modifiedAt,
+        modifiedAt,
+        hasNameCollision,
       });
     }
   }
