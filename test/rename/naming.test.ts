@@ -110,6 +110,13 @@ describe('a date from EXIF', () => {
     ).toBe('Trip_20190502_101112_beach_Rome.jpg');
   });
 
+  it('does not repeat a suffix that a conflict number follows', async () => {
+    const file = { name: 'beach_Rome_1.jpg', exif };
+    expect(await getNewName(file, { suffix: '_Rome' })).toBe(
+      '20190502_101112_beach_1_Rome.jpg',
+    );
+  });
+
   it('drops the old name when keepOriginalName is off', async () => {
     const options = { prefix: 'A', suffix: 'B', keepOriginalName: false };
     expect(await getNewName({ name: 'DSC-1234.jpg', exif }, options)).toBe(

@@ -23,6 +23,7 @@ it.each([
   ['yyyy-MM-DD', 'Use dd for the day, not DD.'],
   ['yyyyMMdd_hhmm', 'Use HH for the hour, not hh.'],
   ['yyyy-MMM-dd', 'Use MM for the month, not MMM.'],
+  ['yyyy-MM-dd HH.MM.ss', 'Use mm for the minutes, not MM.'],
   ['yyyy-mm-dd', 'a month (MM)'],
   ['', 'Include a year'],
   ["yyyyMMdd'h", 'not closed'],

@@ -66,8 +66,8 @@ export const DATE_LAYOUTS: DateLayout[] = [
   defineLayout('mdy', /(?<=ScreenRecording_)(\d\d)-(\d\d)-(\d{4})(?!\d)/),
   // Photo Booth: Photo on 1-13-17 at 2.58 PM
   defineLayout('either', /(?<=(?:Photo|Movie) on )(\d\d?)-(\d\d?)-(\d\d)(?= at )/),
-  // Year last: 13.01.2017; 1_13_2017; 13012017_145833
-  defineLayout('either', /(\d\d?)(?=-\d+-|_\d+_|\.\d+\.| \d+ ).(\d\d?)\D(\d{4})(?!\d)/),
+  // Year last, unless that year starts a full timestamp: 13.01.2017; 1_13_2017; 13012017_145833
+  defineLayout('either', /(\d\d?)(?=-\d+-|_\d+_|\.\d+\.| \d+ ).(\d\d?)\D(\d{4})(?!\d|(?:\D\d\d){5})/),
   defineLayout('either', /(\d\d)(\d\d)(\d{4})[-_](\d\d)(\d\d)(\d\d)(?!\d)/),
 ];
 

@@ -15,10 +15,17 @@ const PM_WORD = new RegExp(`^(?:${createAlternation(PM_WORDS)})$`, 'i');
 const SEPARATOR = '[-_ .,+@]{1,3}';
 const CONNECTOR = `(?:${SEPARATOR}(?:(?:${createAlternation(CONNECTING_WORDS)})[-_ ])?|T)`;
 
-/** `145833`, optionally followed by the digits of a fraction of a second. */
+/** The end of a range such as `20190701-20190714`. */
+const SECOND_DATE = '(?:19|20)\\d\\d(?:0[1-9]|1[0-2])[0-3]\\d(?!\\d)';
+
+/**
+ * `145833`, optionally followed by the digits of a fraction of a second. `_PM`
+ * counts only at the end of a name that does not start with the date, since in a
+ * Short name it is the rest.
+ */
 const COMPACT_TIME = new RegExp(
-  `${CONNECTOR}(\\d\\d)(\\d\\d)(\\d\\d)(?=(?:\\d{1,3}|\\d{6})?(?!\\d))` +
-    `(?: ?(${MERIDIEM})(?![a-z]))?`,
+  `${CONNECTOR}(?!${SECOND_DATE})(\\d\\d)(\\d\\d)(\\d\\d)(?=(?:\\d{1,3}|\\d{6})?(?!\\d))` +
+    `(?:(?: ?|(?<!^\\d{8}_\\d{6})_(?=[ap]m$))(${MERIDIEM})(?![a-z]))?`,
   'iy',
 );
 
@@ -32,7 +39,7 @@ const SEPARATED_TIME = new RegExp(
 );
 
 const TRAILING_MERIDIEM = new RegExp(
-  `[-_ ]?(${MERIDIEM})(?![a-z\\u00c0-\\u06ff])`,
+  `(\\.\\d{1,6})?[-_ ]?(${MERIDIEM})(?![a-z\\u00c0-\\u06ff])`,
   'iy',
 );
 
@@ -67,7 +74,7 @@ function matchSeparatedTime(text: string, index: number): TimeMatch | null {
   const trailingMatch = canBeTwelveHour
     ? matchFrom(TRAILING_MERIDIEM, text, endIndex)
     : null;
-  const meridiem = leadingMeridiem ?? trailingMatch?.[1];
+  const meridiem = leadingMeridiem ?? trailingMatch?.[2];
 
   // Without seconds, `1-20` and `10 12` are as likely pairs of counters, and so
   // is `10_12` unless the date is written with underscores too.
@@ -81,7 +88,11 @@ function matchSeparatedTime(text: string, index: number): TimeMatch | null {
     hour: meridiem ? convertTo24Hours(hour, meridiem) : hour,
     minute: Number(minute),
     second: second ? Number(second) : null,
-    endIndex: endIndex + (trailingMatch?.[0].length ?? 0),
+    // A fraction stays in the name, so the date ends before it.
+    endIndex:
+      trailingMatch && !trailingMatch[1]
+        ? endIndex + trailingMatch[0].length
+        : endIndex,
   };
 }
 

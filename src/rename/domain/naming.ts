@@ -60,7 +60,7 @@ export function createNameBuilder(options: RenameOptions): NameBuilder {
     `^${createAffixSource(prefix)}(?:[-_. ]+|$)`,
   );
   const trailingSuffix = new RegExp(
-    `(?:^|[-_. ]+)${createAffixSource(suffix)}$`,
+    `(?:^|[-_. ]+)${createAffixSource(suffix)}(?=(?:_\\d+)?$)`,
   );
 
   function getKeptParts(

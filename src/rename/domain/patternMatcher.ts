@@ -1,6 +1,11 @@
 import { createSearchText } from '@/dates/name/searchText';
 import type { NameDate } from '@/dates/name/types';
-import { createWallClock, parseYear, type TimeUnit } from '@/dates/wallClock';
+import {
+  createWallClock,
+  parseYear,
+  type DateFields,
+  type TimeUnit,
+} from '@/dates/wallClock';
 import { escapeRegExp } from '@/lib/regExp';
 import {
   listTokens,
@@ -47,13 +52,31 @@ export function createPatternMatcher(
     const match = expression.exec(searchText);
     if (!match) return null;
 
-    const fields = { year: 0, month: 0, day: 0, hour: 0, minute: 0, second: 0 };
-    tokens.forEach((token, index) => {
+    const fields: Partial<DateFields> = {};
+    for (const [index, token] of tokens.entries()) {
       const digits = match[index + 1] ?? '';
       const field = TOKEN_FIELDS[token];
-      fields[field] = field === 'year' ? parseYear(digits) : Number(digits);
+      const value = field === 'year' ? parseYear(digits) : Number(digits);
+      // A token that occurs twice must have one value.
+      if ((fields[field] ?? value) !== value) return null;
+      fields[field] = value;
+    }
+    const {
+      year = 0,
+      month = 0,
+      day = 0,
+      hour = 0,
+      minute = 0,
+      second = 0,
+    } = fields;
+    const wallClock = createWallClock({
+      year,
+      month,
+      day,
+      hour,
+      minute,
+      second,
     });
-    const wallClock = createWallClock(fields);
     if (wallClock === null) return null;
 
     return {

@@ -29,6 +29,7 @@ const MISSPELLED_TOKENS: [misspelling: RegExp, advice: string][] = [
   [/M{3,}/, 'MM for the month'],
   [/D{2,}|d{3,}/, 'dd for the day'],
   [/hh/, 'HH for the hour'],
+  [/(?<=HH[-_. h]?)MM/, 'mm for the minutes'],
   [/S{2,}/, 'ss for the seconds'],
 ];
 
