@@ -96,3 +96,22 @@ test('an undo continues after the expired directory is picked again', async ({
   await app.getText('1 file restored').waitFor();
   expect(await app.storage.readFiles(CAMERA)).toEqual(ONE_PHOTO);
 });
+
+test('an expired target is replaced without leaving Preview', async ({
+  app,
+}) => {
+  const otherTarget = { name: 'Other' };
+  await app.openOptions(ONE_PHOTO);
+  await app.chooseTarget('Move');
+  await app.pressButton('Next');
+  await app.getControl('button', 'Run').waitFor();
+  await app.storage.removeDirectory(SORTED);
+  await app.pressButton('Run');
+
+  await app.storage.setPickerResult(otherTarget);
+  await app.pressButton('Choose again');
+
+  await expect(
+    app.getText('Moves the files to Other. You can undo it.'),
+  ).toBeVisible();
+});

@@ -2,16 +2,15 @@ import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
-import { useOpenDirectory } from '@/rename/hooks/useOpenDirectory';
 import { usePreview, usePreviewProgress } from '@/rename/hooks/usePreview';
+import { useRenewAccess } from '@/rename/hooks/useRenewAccess';
 import { PreviewList } from './PreviewList';
 import { RunFooter } from './RunFooter';
 
 export function PreviewScreen({ navigation }: ScreenProps<'Preview'>) {
   const previewQuery = usePreview();
   const progress = usePreviewProgress();
-  const openDirectory = useOpenDirectory();
-  const pickDirectory = () => openDirectory.mutate({ selectsAll: true });
+  const pickDirectory = useRenewAccess();
   const { data: preview, isPending, isError, isPlaceholderData } = previewQuery;
 
   return (
@@ -22,6 +21,7 @@ export function PreviewScreen({ navigation }: ScreenProps<'Preview'>) {
       footer={
         preview && (
           <RunFooter
+            key={previewQuery.dataUpdatedAt}
             preview={preview}
             isStale={isPlaceholderData}
             onPickDirectory={pickDirectory}
