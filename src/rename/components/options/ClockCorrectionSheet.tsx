@@ -34,7 +34,7 @@ export function ClockCorrectionSheet({ onClose }: Props) {
     <Sheet title="Fix the camera’s clock" onClose={onClose}>
       <TextField
         label="Find a photo whose time you know"
-        placeholder="Part of its name"
+        placeholder="File name"
         value={searchText}
         error={
           matchingFiles.length === 0

@@ -16,7 +16,7 @@ export function ExtraTextSection({ errors }: Props) {
     <Section title="Extra text">
       <TextField
         label="Prefix"
-        placeholder="Before the date"
+        placeholder="At the start"
         value={options.prefix}
         error={errors.prefix}
         onChangeText={(prefix) => updateOptions({ prefix })}
@@ -28,7 +28,7 @@ export function ExtraTextSection({ errors }: Props) {
       )}
       <TextField
         label="Suffix"
-        placeholder="Before the extension"
+        placeholder="At the end"
         value={options.suffix}
         error={errors.suffix}
         onChangeText={(suffix) => updateOptions({ suffix })}
