@@ -130,3 +130,13 @@ it('keeps a file that appears during a run on a provider that replaces', async (
     '20170113_145833.jpg': 'other',
   });
 });
+
+it('does not rename on a provider that replaces while its listing is incomplete', async () => {
+  const { source, provider, runBatch } = await createFixture({
+    quirks: { replacesTakenName: true },
+  });
+
+  await runBatch({}, { onProgress: () => (provider.quirks.isLoading = true) });
+
+  expect(source.listFileNames()).toEqual([NAME]);
+});

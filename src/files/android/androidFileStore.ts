@@ -1,13 +1,16 @@
 import { AppError, getErrorCode } from '@/lib/appError';
 import { throwIfAborted } from '@/lib/task';
-import { assertEntryCount, MAX_ENTRY_COUNT } from '../entryLimit';
 import { splitFileName } from '../fileName';
 import { ignoreMissingFile } from '../missingFile';
 import type { FileEntry, FileStore } from '../types';
 import { DocumentIndex } from './documentIndex';
 import type { DocumentEntry, DocumentTreeModule } from './documentTreeModule';
 import { createLiveNameCheck } from './liveNameCheck';
-import { assertTreeAccessible, throwProviderError } from './providerErrors';
+import {
+  assertTreeAccessible,
+  callProvider,
+  listDocuments,
+} from './providerCalls';
 
 export type LocationPermission = Pick<
   FileStore,
@@ -45,15 +48,6 @@ export function createAndroidFileStore(
       await checkLiveName(treeUri, name);
   }
 
-  function callProvider<Result>(
-    treeUris: string[],
-    call: Promise<Result>,
-  ): Promise<Result> {
-    return call.catch((cause: unknown) =>
-      throwProviderError(module, treeUris, cause),
-    );
-  }
-
   function getIndex(treeUri: string): DocumentIndex {
     const index = indexesByUri.get(treeUri);
     if (!index)
@@ -65,16 +59,9 @@ export function createAndroidFileStore(
   }
 
   async function refreshIndex(treeUri: string): Promise<DocumentEntry[]> {
-    const listing = await callProvider(
-      [treeUri],
-      module.listChildren(treeUri, MAX_ENTRY_COUNT),
-    );
-    assertEntryCount(listing.totalCount);
-    if (listing.isLoading)
-      throw new AppError('directory_loading', `${treeUri} is partly listed`);
-    if (listing.totalCount === 0) await assertTreeAccessible(module, treeUri);
-    indexesByUri.set(treeUri, new DocumentIndex(listing.documents));
-    return listing.documents;
+    const documents = await listDocuments(module, treeUri);
+    indexesByUri.set(treeUri, new DocumentIndex(documents));
+    return documents;
   }
 
   function recordRelocation(
@@ -88,7 +75,7 @@ export function createAndroidFileStore(
   }
 
   function statDocument(treeUri: string, uri: string) {
-    return callProvider([treeUri], module.statDocument(uri)).catch(
+    return callProvider(module, [treeUri], module.statDocument(uri)).catch(
       ignoreMissingFile,
     );
   }
@@ -98,6 +85,7 @@ export function createAndroidFileStore(
     name: string,
   ): Promise<FileEntry> {
     const result = await callProvider(
+      module,
       [file.directoryUri],
       module.renameDocument(file.uri, name),
     );
@@ -139,6 +127,7 @@ export function createAndroidFileStore(
 
     readRange: (file, offset, length) =>
       callProvider(
+        module,
         [file.directoryUri],
         module.readRange(file.uri, offset, length),
       ),
@@ -166,6 +155,7 @@ export function createAndroidFileStore(
       await assertNameFree(targetUri, file.name);
       try {
         const result = await callProvider(
+          module,
           [sourceUri, targetUri],
           module.moveDocument(file.uri, sourceUri, targetUri),
         );
@@ -187,6 +177,7 @@ export function createAndroidFileStore(
     async copyFile(file, { uri: targetUri }, newName) {
       getIndex(targetUri).assertNameFree(newName);
       const copy = await callProvider(
+        module,
         [file.directoryUri, targetUri],
         module.copyDocument(file.uri, targetUri, newName),
       );
@@ -195,7 +186,11 @@ export function createAndroidFileStore(
     },
 
     async deleteFile(file) {
-      await callProvider([file.directoryUri], module.deleteDocument(file.uri));
+      await callProvider(
+        module,
+        [file.directoryUri],
+        module.deleteDocument(file.uri),
+      );
       getIndex(file.directoryUri).removeDocument(file.name);
     },
 

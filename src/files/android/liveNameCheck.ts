@@ -1,7 +1,6 @@
-import { MAX_ENTRY_COUNT } from '../entryLimit';
 import { DocumentIndex } from './documentIndex';
 import type { DocumentTreeModule } from './documentTreeModule';
-import { throwProviderError } from './providerErrors';
+import { listDocuments } from './providerCalls';
 
 /**
  * Returns a function that checks a name against a new listing. Concurrent checks
@@ -11,10 +10,8 @@ export function createLiveNameCheck(module: DocumentTreeModule) {
   const pendingIndexes = new Map<string, Promise<DocumentIndex>>();
 
   function readIndex(treeUri: string) {
-    return module
-      .listChildren(treeUri, MAX_ENTRY_COUNT)
-      .then(({ documents }) => new DocumentIndex(documents))
-      .catch((cause: unknown) => throwProviderError(module, [treeUri], cause))
+    return listDocuments(module, treeUri)
+      .then((documents) => new DocumentIndex(documents))
       .finally(() => pendingIndexes.delete(treeUri));
   }
 
