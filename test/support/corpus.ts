@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { findNameDate } from '@/dates/name/findNameDate';
-import { createSearchText } from '@/dates/name/searchText';
 import { splitFileName } from '@/files/fileName';
+import { analyzeName } from '@/rename/domain/nameParser';
 
 /** Returns the first two columns of every row below the header. */
 export function readLabelledRows(path: string) {
@@ -19,7 +18,7 @@ export function formatIsoTime(wallClock?: number | null) {
 
 /** The date in `name` as the corpus labels it: a time, a day, an instant or "none". */
 export function getNameDateLabel(name: string) {
-  const nameDate = findNameDate(createSearchText(splitFileName(name).baseName));
+  const nameDate = analyzeName(splitFileName(name).baseName).grammarDate;
   if (!nameDate) return 'none';
   const time = formatIsoTime(nameDate.wallClock);
   if (nameDate.precision === 'day') return time.slice(0, 10);

@@ -46,6 +46,13 @@ export function isSelected(selection: Selection, file: MediaFile): boolean {
   return selection.isSelectedByDefault !== selection.exceptions.has(file);
 }
 
+export function countSelected(
+  { isSelectedByDefault, exceptions }: Selection,
+  fileCount: number,
+): number {
+  return isSelectedByDefault ? fileCount - exceptions.size : exceptions.size;
+}
+
 export function setAllSelected(isSelectedByDefault: boolean): void {
   reviseFlow(() => ({
     selection: { isSelectedByDefault, exceptions: new Set() },

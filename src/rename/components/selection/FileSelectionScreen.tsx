@@ -2,16 +2,17 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDirectoryScan } from '@/rename/hooks/useDirectoryScan';
-import { useRenameFlow } from '@/rename/hooks/useRenameFlow';
-import { useSelectedFiles } from '@/rename/hooks/useSelectedFiles';
+import { countSelected, useRenameFlow } from '@/rename/hooks/useRenameFlow';
 import { FileListSection } from './FileListSection';
 
 export function FileSelectionScreen({
   navigation,
 }: ScreenProps<'FileSelection'>) {
   const directoryName = useRenameFlow((flow) => flow.directory?.name);
-  const hasFiles = Boolean(useDirectoryScan().data?.mediaFiles.length);
-  const selectedCount = useSelectedFiles().length;
+  const fileCount = useDirectoryScan().data?.mediaFiles.length ?? 0;
+  const selectedCount = useRenameFlow((flow) =>
+    countSelected(flow.selection, fileCount),
+  );
 
   return (
     <Screen
@@ -22,7 +23,7 @@ export function FileSelectionScreen({
         selectedCount === 0 ? 'Select at least one file to continue.' : null
       }
       footer={
-        hasFiles && (
+        fileCount > 0 && (
           <Button
             label="Next"
             isDisabled={selectedCount === 0}

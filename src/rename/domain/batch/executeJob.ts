@@ -39,10 +39,10 @@ export async function executeJob(
   journal: Journal,
   { signal, onProgress }: TaskControl,
 ): Promise<JobSummary> {
-  const reservedKeys = new Set([
-    ...existingKeys,
-    ...transfers.map(({ toName }) => getNameKey(toName)),
-  ]);
+  const reservedKeys = new Set(existingKeys);
+  if (hasTwoDirectories(job)) {
+    for (const { toName } of transfers) reservedKeys.add(getNameKey(toName));
+  }
   const uncertainTransfers: UncertainTransfer[] = [];
   let stopError: ErrorCode | null = null;
   let completedCount = 0;

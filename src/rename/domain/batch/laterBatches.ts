@@ -22,8 +22,7 @@ export async function readLaterChanges(
       0,
       batches.findIndex(({ id }) => id === undoJob.batchId),
     )
-    .filter(({ mode }) => mode !== 'copy')
-    .reverse();
+    .filter(({ mode }) => mode !== 'copy');
 
   const removedKeys = new Set<string>();
   const addedKeys = new Set<string>();
